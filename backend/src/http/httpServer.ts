@@ -2,7 +2,7 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
 import { SolapaError } from '@solapa/contract';
-import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { authorizeRequest } from './authorization';
 import { sendError } from './errorResponse';
@@ -32,7 +32,7 @@ export async function createHttpServer(
   const loggerInstance: FastifyBaseLogger = context.logger;
   const server = fastify({
     loggerInstance,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: context.settings.trustProxy,
     bodyLimit: JSON_BODY_LIMIT_BYTES,
     connectionTimeout: IDLE_CONNECTION_TIMEOUT_MS,
