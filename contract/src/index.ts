@@ -5,6 +5,7 @@ export * from './dates';
 export * from './debates';
 export * from './errors';
 export * from './events';
+export * from './facets';
 export * from './feed';
 export * from './isbn';
 export * from './library';

@@ -1,8 +1,8 @@
-import { hashSecret } from '@solapa/backend/src/accounts/passwords';
-import { createSession } from '@solapa/backend/src/accounts/sessions';
-import { createBookRecord } from '@solapa/backend/src/catalogue/bookRecord';
-import { insertBooks } from '@solapa/backend/src/catalogue/bookStore';
-import { toReaderSearchWords } from '@solapa/backend/src/readers/readerSearch';
+import { hashSecret } from '@solapa/backend/accounts/passwords';
+import { createSession } from '@solapa/backend/accounts/sessions';
+import { createBookRecord } from '@solapa/backend/catalogue/bookRecord';
+import { insertBooks } from '@solapa/backend/catalogue/bookStore';
+import { toReaderSearchWords } from '@solapa/backend/readers/readerSearch';
 import { CompiledQuery } from 'kysely';
 import { createClient } from './apiClient';
 
