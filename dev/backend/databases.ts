@@ -1,6 +1,6 @@
-import { createConnectionError } from '@solapa/backend/src/database/connection';
-import { getClientConfig } from '@solapa/backend/src/database/pool';
-import { OperatorError } from '@solapa/backend/src/operatorError';
+import { createConnectionError } from '@solapa/backend/database/connection';
+import { getClientConfig } from '@solapa/backend/database/pool';
+import { OperatorError } from '@solapa/backend/operatorError';
 import pg from 'pg';
 
 export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost/solapa_dev';

@@ -1,9 +1,9 @@
 import cors from '@fastify/cors';
-import { createBackend, type Backend } from '@solapa/backend/src/backend';
-import { createLogger } from '@solapa/backend/src/logger';
-import { createSmtpMailer } from '@solapa/backend/src/mail/mailer';
-import { readSettings } from '@solapa/backend/src/settings';
-import { createOpenLibraryLookup } from '@solapa/backend/src/suggestions/openLibraryLookup';
+import { createBackend, type Backend } from '@solapa/backend/backend';
+import { createLogger } from '@solapa/backend/logger';
+import { createSmtpMailer } from '@solapa/backend/mail/mailer';
+import { readSettings } from '@solapa/backend/settings';
+import { createOpenLibraryLookup } from '@solapa/backend/suggestions/openLibraryLookup';
 import { FaultSwitches, type FaultSettings } from '../faultSwitches';
 import { sampleLookup } from './sampleLookup';
 import { startSmtpServer, type ReceivedMail } from './smtpServer';

@@ -1,4 +1,4 @@
-import type { BookLookup, ExternalBook } from '@solapa/backend/src/suggestions/bookLookup';
+import type { BookLookup, ExternalBook } from '@solapa/backend/suggestions/bookLookup';
 import { normalizeText } from '@solapa/contract';
 import sharp from 'sharp';
 
