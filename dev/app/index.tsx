@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { SolapaApp } from '@solapa/app/src/SolapaApp';
 import { registerRootComponent } from 'expo';
 import { createBrowserServices } from './browserServices';
+import './preview.css';
 
 declare const process: { env: { EXPO_PUBLIC_API_URL?: string } };
 

@@ -146,3 +146,10 @@ export const DEBATES: SampleDebate[] = [
     ],
   },
 ];
+
+export const NEWEST_DEBATE: SampleDebate = {
+  author: 'malena',
+  title: 'Cien años de soledad',
+  question: '¿Quién sostiene de verdad la casa de los Buendía?',
+  answers: [],
+};

@@ -10,7 +10,16 @@ import { createAnswer } from '@solapa/backend/debates/createAnswer';
 import type { Caller } from '@solapa/backend/http/route';
 import { followBook, followReader } from '@solapa/backend/readers/follows';
 import { createSuggestion } from '@solapa/backend/suggestions/suggestions';
-import { BOOK_TEXTS, DEBATES, READERS, SAMPLE_PASSWORD, type Username } from './community';
+import { sql } from 'kysely';
+import {
+  BOOK_TEXTS,
+  DEBATES,
+  NEWEST_DEBATE,
+  READERS,
+  SAMPLE_PASSWORD,
+  type SampleDebate,
+  type Username,
+} from './community';
 import { fillLibraries } from './libraries';
 import type { SampleContext } from './sampleContext';
 
@@ -31,7 +40,7 @@ async function createReaders(db: Database): Promise<Record<Username, Caller>> {
   return callers;
 }
 
-async function createConversations({ db, readers, getBookId }: SampleContext) {
+async function createBookTexts({ db, readers, getBookId }: SampleContext) {
   for (const { author, title, ...fields } of BOOK_TEXTS) {
     await createBookContent(db, readers[author], {
       kind: fields.stars ? 'review' : 'post',
@@ -40,7 +49,10 @@ async function createConversations({ db, readers, getBookId }: SampleContext) {
       idempotencyKey: null,
     });
   }
-  for (const { author, title, answers, ...fields } of DEBATES) {
+}
+
+async function createDebates({ db, readers, getBookId }: SampleContext, debates: SampleDebate[]) {
+  for (const { author, title, answers, ...fields } of debates) {
     const debate = await createBookContent(db, readers[author], {
       kind: 'debate',
       bookId: getBookId(title),
@@ -67,6 +79,21 @@ async function createFollows({ db, readers, getBookId }: SampleContext) {
   await followBook(db, readers.lucia, getBookId('Alas de sangre'));
 }
 
+/** Moves content and activities into the past, keeping their order. */
+async function spreadOverTime(db: Database) {
+  await sql`
+    with activity as (
+      update activities
+      set created_at = now() - interval '23 minutes' * ((select max(id) + 1 from activities) - id)
+      returning content_id, created_at
+    )
+    update contents set created_at = activity.created_at from activity where id = content_id
+  `.execute(db);
+  await sql`
+    update contents d set last_activity_at =
+      (select max(created_at) from contents where d.id in (id, debate_id))`.execute(db);
+}
+
 /** Does nothing if the database has any reader. */
 export async function loadSamplesOnce(db: Database): Promise<void> {
   if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return;
@@ -81,7 +108,10 @@ export async function loadSamplesOnce(db: Database): Promise<void> {
   };
   await createFollows(context);
   await fillLibraries(context);
-  await createConversations(context);
+  await createDebates(context, DEBATES);
+  await createBookTexts(context);
+  await createDebates(context, [NEWEST_DEBATE]);
+  await spreadOverTime(db);
   await createSuggestion(
     db,
     context.readers.camila,

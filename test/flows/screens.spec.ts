@@ -116,7 +116,7 @@ for (const variant of VARIANTS) {
     await app.pickFile('Elegir de la galería', 'clip.mp4', createClip());
     await app.audit('video-preview');
     await app.page.goto('/discover');
-    await app.search('9789870000013');
+    await app.search('9789870000020');
     await expect(app.findText('Sin resultados')).toBeVisible();
     await app.audit('no-results');
     await app.visit('Sugerir este libro', 'suggestion');

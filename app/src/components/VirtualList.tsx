@@ -1,18 +1,17 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View, type FlatListProps } from 'react-native';
 import { SPACING } from '../theme/tokens';
 
-const NO_POSITION_MAINTENANCE = { disabled: true };
+/** How many screen heights of rows stay mounted. */
+const WINDOW_SIZE = 7;
 
 export interface VirtualListProps<Item> extends Pick<
-  FlashListProps<Item>,
+  FlatListProps<Item>,
   'numColumns' | 'onEndReached' | 'onScroll'
 > {
   items: Item[];
   getKey: (item: NoInfer<Item>) => string;
-  /** Rows are recycled: a child with state needs a `key` of its own. */
   renderItem: (item: Item) => ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
@@ -33,7 +32,7 @@ export function VirtualList<Item>({
   scrollResetKey,
   ...props
 }: VirtualListProps<Item>) {
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlatList<Item>>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
   useScrollToTop(listRef);
   useEffect(() => {
@@ -46,20 +45,20 @@ export function VirtualList<Item>({
   }
 
   return (
-    <FlashList
+    <FlatList
       {...props}
       ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListFooterComponent={<>{footer}</>}
-      ListEmptyComponent={<>{empty}</>}
+      ListFooterComponent={<View>{footer}</View>}
+      ListEmptyComponent={<View>{empty}</View>}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
+      initialNumToRender={6}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
-      onEndReachedThreshold={1}
       refreshing={isRefreshing}
       onRefresh={onRefresh && refreshItems}
     />

@@ -6,8 +6,8 @@ import { THEMES, type AppTheme } from './tokens';
 
 export type SchemePreference = AppTheme['scheme'] | 'system';
 
-export const useSchemePreference = create<{ preference: SchemePreference }>()(
-  persist(() => ({ preference: 'system' as SchemePreference }), {
+export const useSchemePreference = create(
+  persist<{ preference: SchemePreference }>(() => ({ preference: 'system' }), {
     name: 'solapa:theme',
     storage: createJSONStorage(() => AsyncStorage),
   }),

@@ -23,11 +23,13 @@ export const RADII = { sm: 8, md: 12, control: 16, field: 20, card: 24, pill: 99
 export const MIN_TOUCH_SIZE = 44;
 export const MOTION_DURATION_MS = 250;
 
+const SERIF: TextStyle = { fontFamily: FONTS.serif, fontVariant: ['lining-nums'] };
+
 export const TEXT_VARIANTS = {
-  display: { fontFamily: FONTS.serif, fontSize: 36, lineHeight: 46 },
-  title: { fontFamily: FONTS.serif, fontSize: 23, lineHeight: 30 },
-  heading: { fontFamily: FONTS.serif, fontSize: 20, lineHeight: 26 },
-  subheading: { fontFamily: FONTS.serif, fontSize: 17, lineHeight: 22 },
+  display: { ...SERIF, fontSize: 36, lineHeight: 46 },
+  title: { ...SERIF, fontSize: 23, lineHeight: 30 },
+  heading: { ...SERIF, fontSize: 20, lineHeight: 26 },
+  subheading: { ...SERIF, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22 },
   strong: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 22 },
   label: { fontFamily: FONTS.medium, fontSize: 14, lineHeight: 20 },
@@ -44,6 +46,7 @@ const MEDIA_COLORS = {
   mediaLine: '#FFF8EC59',
   mediaShade: '#00000040',
   scrim: '#00000080',
+  mediaControl: '#00000094',
   mediaBackground: '#0C0A09',
   alert: '#B91C1C',
 };

@@ -19,7 +19,8 @@ export async function authorizeRequest(
   if (route.access !== 'visitor' && !caller) throw new SolapaError('unauthenticated');
   if (route.access === 'moderator' && !caller?.isModerator) throw new SolapaError('forbidden');
   if (route.rateLimit !== 'none') {
-    const subject = caller && route.access !== 'visitor' ? caller.id : request.ip;
+    // `request.ip` is undefined once the client has disconnected.
+    const subject = caller && route.access !== 'visitor' ? caller.id : String(request.ip);
     await rateLimits.consume(route.rateLimit, subject);
   }
   return caller;

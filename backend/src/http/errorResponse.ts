@@ -17,7 +17,8 @@ function toSolapaError(error: unknown): SolapaError {
 
 export function sendError(cause: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const error = toSolapaError(cause);
-  if (error.code === 'internal') request.log.error({ err: cause }, 'Request failed');
+  if (error.code === 'internal' && error !== cause)
+    request.log.error({ err: cause }, 'Request failed');
   if (error.retryAfterSeconds) reply.header('retry-after', error.retryAfterSeconds);
   reply.code(error.status).type('application/json').send(error.toBody());
 }

@@ -71,7 +71,7 @@ export function createOpenLibraryLookup({
 
   async function fetchJson(path: string, query: Record<string, string>): Promise<unknown> {
     return JSON.parse(
-      (await fetchBytes(`${baseUrl}${path}?${new URLSearchParams(query)}`)).toString(),
+      (await fetchBytes(`${baseUrl}${path}?${new URLSearchParams(query).toString()}`)).toString(),
     );
   }
 

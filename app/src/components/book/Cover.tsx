@@ -36,7 +36,9 @@ export function Cover({ book, width }: { book: BookSummary; width: number }) {
       ]}
     >
       <View style={[styles.spine, { width: width * 0.05 }]} />
-      <View style={[styles.frame, { margin: width * 0.07, gap: width * 0.05 }]}>
+      <View
+        style={[styles.frame, { margin: width * 0.06, padding: width * 0.03, gap: width * 0.05 }]}
+      >
         <Text
           variant="heading"
           color="onMedia"

@@ -24,14 +24,10 @@ export function ContentBody({ content, warning }: ContentBodyProps) {
   return (
     <Column gap="sm">
       {content.hidden && <Badge label="Oculto por moderación" icon="eye-off" color="error" />}
-      <Spoiler
-        contentId={content.id}
-        isSpoiler={isConcealed}
-        warning={content.spoiler ? undefined : warning}
-      >
+      <Spoiler isSpoiler={isConcealed} warning={content.spoiler ? undefined : warning}>
         {content.kind === 'debate' && <Text variant="heading">{content.question}</Text>}
         {content.kind === 'video' && <VideoBody video={content} />}
-        {text !== null && <CollapsibleText key={content.id} text={text} />}
+        {text !== null && <CollapsibleText text={text} />}
       </Spoiler>
       {content.kind === 'debate' && content.upToChapter !== null && (
         <Badge label={`Hasta el capítulo ${content.upToChapter}`} />

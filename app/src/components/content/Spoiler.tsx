@@ -9,23 +9,22 @@ const FILLER_LINE_WIDTHS = ['100%', '92%', '60%'] as const;
 
 interface SpoilerProps {
   isSpoiler: boolean;
-  /** A reveal applies to this id only, so that a recycled row does not uncover another item. */
-  contentId: string;
+
   warning?: string;
   children: ReactNode;
 }
 
 /** The blur covers filler lines. `children` are not rendered until the reader taps. */
-export function Spoiler({ isSpoiler, contentId, warning = 'Spoiler', children }: SpoilerProps) {
+export function Spoiler({ isSpoiler, warning = 'Spoiler', children }: SpoilerProps) {
   const styles = useStyles();
   const { scheme } = useAppTheme();
   const fillerRef = useRef<View>(null);
-  const [revealedId, setRevealedId] = useState<string | null>(null);
-  if (!isSpoiler || revealedId === contentId) return children;
+  const [isRevealed, setIsRevealed] = useState(false);
+  if (!isSpoiler || isRevealed) return children;
 
   const label = `${warning} · tocá para ver`;
   return (
-    <Touchable label={label} onPress={() => setRevealedId(contentId)} style={styles.cover}>
+    <Touchable label={label} onPress={() => setIsRevealed(true)} style={styles.cover}>
       <BlurTargetView ref={fillerRef} style={StyleSheet.absoluteFill}>
         <View style={styles.filler}>
           {FILLER_LINE_WIDTHS.map(width => (

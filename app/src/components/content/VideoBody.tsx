@@ -49,7 +49,7 @@ export function VideoBody({ video }: { video: VideoReview }) {
   const navigation = useAppNavigation();
   switch (video.state) {
     case 'ready':
-      return <ReadyVideo key={video.id} video={video} />;
+      return <ReadyVideo video={video} />;
     case 'uploading':
       return <Notice icon="cloud-upload" message="Subiendo tu video…" />;
     case 'processing':

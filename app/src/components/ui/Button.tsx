@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => {
     base: {
       flexDirection: 'row',
       alignItems: 'center',
-      maxWidth: '100%',
+
       gap: 6,
       borderRadius: RADII.control,
       paddingVertical: SPACING.xs,
@@ -88,6 +88,6 @@ const useStyles = createThemedStyles(({ colors }) => {
     quiet: withoutBackground,
     destructive: { backgroundColor: colors.alert },
     destructiveGhost: withoutBackground,
-    overMedia: { backgroundColor: colors.scrim },
+    overMedia: { backgroundColor: colors.mediaControl },
   };
 });

@@ -31,7 +31,7 @@ export function Chip({
   const color = CONTENT_COLORS[state];
   const leadingIcon = state === 'excluded' ? 'minus' : icon;
   return (
-    <Touchable {...props} label={accessibilityLabel} style={styles.target}>
+    <Touchable {...props} label={accessibilityLabel}>
       <View style={[styles.pill, styles[state]]}>
         {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
         <Text
@@ -59,7 +59,7 @@ export function ChipGroup({ children }: { children: ReactNode }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  target: { maxWidth: '100%' },
+
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -39,5 +39,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   plain: {},
   outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   filled: { backgroundColor: colors.primary },
-  overMedia: { backgroundColor: colors.scrim },
+  overMedia: { backgroundColor: colors.mediaControl },
 }));

@@ -29,15 +29,26 @@ function Shape({
 }
 
 const LAYOUTS = {
-  bookRow: { picture: <Shape width={56} height={84} />, hasBody: false },
-  readerRow: { picture: <Shape width={40} height={40} radius={RADII.pill} />, hasBody: false },
-  card: { picture: <Shape width={40} height={40} radius={RADII.pill} />, hasBody: true },
+  bookPage: { picture: <Shape width={112} height={168} />, hasBody: true, count: 1 },
+  bookRow: { picture: <Shape width={56} height={84} />, hasBody: false, count: 4 },
+  readerRow: {
+    picture: <Shape width={40} height={40} radius={RADII.pill} />,
+    hasBody: false,
+    count: 4,
+  },
+  card: { picture: <Shape width={40} height={40} radius={RADII.pill} />, hasBody: true, count: 2 },
 };
 
 export type SkeletonLayout = keyof typeof LAYOUTS;
 
 /** Pulsing shapes in the layout of the content. Reanimated holds them still under reduced motion. */
-export function Skeleton({ layout, count = 3 }: { layout: SkeletonLayout; count?: number }) {
+export function Skeleton({
+  layout,
+  count = LAYOUTS[layout].count,
+}: {
+  layout: SkeletonLayout;
+  count?: number;
+}) {
   const { picture, hasBody } = LAYOUTS[layout];
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -48,7 +59,7 @@ export function Skeleton({ layout, count = 3 }: { layout: SkeletonLayout; count?
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label="Cargando" style={pulse}>
+    <Animated.View accessible tabIndex={0} role="progressbar" aria-label="Cargando" style={pulse}>
       <Column gap="md">
         {Array.from({ length: count }, (_, index) => (
           <Card key={index} compact={!hasBody}>

@@ -44,7 +44,12 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

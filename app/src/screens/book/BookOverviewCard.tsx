@@ -1,10 +1,12 @@
 import { formatCount, type BookDetail } from '@solapa/contract';
+import { StyleSheet } from 'react-native';
 import { CollapsibleText } from '../../components/CollapsibleText';
 import { describeProgress } from '../../components/status/entryProgress';
 import { ReadingControls } from '../../components/status/ReadingControls';
 import { Card, Column, ListRow, Row, Text, Touchable } from '../../components/ui';
 import { useLibraryEntry } from '../../hooks/useLibrary';
 import { useAppNavigation } from '../../navigation/routes';
+import { SPACING } from '../../theme/tokens';
 import { BookTags } from './BookTags';
 import { RatingSummary } from './RatingSummary';
 
@@ -30,13 +32,14 @@ export function BookOverviewCard({ book }: { book: BookDetail }) {
         <Text variant="title" role="heading">
           {book.title}
         </Text>
-        <Row gap="none" wrap>
+        <Row gap="none" wrap style={styles.authors}>
           {book.authors.map((author, index) => (
             <Touchable
               key={author}
               role="link"
               label={`Libros de ${author}`}
               onPress={() => navigation.navigate('BookCollection', { author })}
+              style={styles.authorLink}
             >
               <Text variant="strong" color="primary">
                 {index < book.authors.length - 1 ? `${author}, ` : author}
@@ -66,3 +69,9 @@ export function BookOverviewCard({ book }: { book: BookDetail }) {
     </Card>
   );
 }
+
+// The links' touch targets overlap the plain text around them.
+const styles = StyleSheet.create({
+  authors: { marginVertical: -SPACING.sm, zIndex: 1 },
+  authorLink: { paddingVertical: SPACING.sm },
+});

@@ -65,7 +65,7 @@ export function BookScreen({ route }: ScreenProps<'Book'>) {
   return (
     <ScrollScreen title="Libro">
       {query.errorUpdateCount > 0 && <OfflineEntryCard bookId={bookId} />}
-      <QueryFallback query={query} isInset />
+      <QueryFallback query={query} skeleton="bookPage" isInset />
     </ScrollScreen>
   );
 }

@@ -39,7 +39,7 @@ export function AnswerLayout({
       </Touchable>
       <Column fill>
         <Row gap="none" style={styles.header}>
-          <Text variant="strong" fill>
+          <Text variant="strong" fill style={styles.byline}>
             {author.displayName}
             <Text variant="caption" color="quiet">{` · ${detail}`}</Text>
           </Text>
@@ -81,6 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   answer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   highlighted: { backgroundColor: toTint(colors.star) },
   header: { minHeight: MIN_TOUCH_SIZE, marginRight: -SPACING.md, marginBottom: -SPACING.xs },
+  byline: { paddingVertical: SPACING.sm },
   quotation: { paddingLeft: SPACING.sm, borderLeftWidth: 3, borderColor: colors.primary },
   divider: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   rule: { flex: 1, height: 1, backgroundColor: colors.accent },

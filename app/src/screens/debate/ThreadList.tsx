@@ -1,20 +1,22 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { compareIds, type Answer, type DebateDetail } from '@solapa/contract';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Column, Notice, Skeleton, StateMessage } from '../../components/ui';
+import { useCallback, useState } from 'react';
+import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
+import { Button, Column, Notice, Skeleton, StateMessage } from '../../components/ui';
 import { fetchAdjacentPage } from '../../hooks/usePagedQuery';
 import { SPACING } from '../../theme/tokens';
 import { AnswerRow } from './AnswerRow';
 import { OutgoingAnswerRow } from './OutgoingAnswerRow';
 import { QuestionCard } from './QuestionCard';
-import type { AnswerOutbox, OutgoingAnswer } from './useAnswerOutbox';
+import type { AnswerOutbox } from './useAnswerOutbox';
+import { useScrollTarget } from './useScrollTarget';
 import type { ScrollTarget, ThreadState } from './useThread';
 
-type ThreadRow =
-  | { type: 'question'; key: string }
-  | { type: 'answer'; key: string; answer: Answer }
-  | { type: 'outgoing'; key: string; outgoing: OutgoingAnswer; isSending: boolean };
+const VIEWABILITY = { viewAreaCoveragePercentThreshold: 10 };
+const ROWS_PER_SCREEN = 12;
+
+type ThreadRow = Answer | AnswerOutbox['outgoingAnswers'][number];
+
+const isAnswer = (row: ThreadRow) => 'id' in row;
 
 interface ThreadListProps {
   debate: DebateDetail;
@@ -25,112 +27,117 @@ interface ThreadListProps {
 }
 
 /** If the target answer is gone, the one that followed it is used. */
-function findTargetIndex(rows: ThreadRow[], { answerId, position }: ScrollTarget): number {
-  if (position === 'end') return rows.length - 1;
-  if (!answerId) return 0;
-  const index = rows.findIndex(row => row.type === 'answer' && compareIds(row.key, answerId) >= 0);
+function findTargetIndex(rows: ThreadRow[], { answerId, position }: ScrollTarget): number | null {
+  if (rows.length === 0 || (!answerId && position !== 'end')) return null;
+  const index = answerId
+    ? rows.findIndex(row => isAnswer(row) && compareIds(row.id, answerId) >= 0)
+    : -1;
   return index === -1 ? rows.length - 1 : index;
+}
+
+function PreviousAnswersButton({ query }: Pick<ThreadState, 'query'>) {
+  return (
+    <Column padding="lg" gap="sm">
+      {query.isFetchPreviousPageError && (
+        <Notice isError message="No pudimos cargar las respuestas anteriores." />
+      )}
+      <Button
+        label="Ver respuestas anteriores"
+        variant="outline"
+        busy={query.isFetchingPreviousPage}
+        onPress={() => fetchAdjacentPage(query, 'previous')}
+      />
+    </Column>
+  );
+}
+
+function NextAnswersFooter({ query }: Pick<ThreadState, 'query'>) {
+  const retry = { label: 'Reintentar', onPress: () => fetchAdjacentPage(query, 'next') };
+  return (
+    <Column padding="lg">
+      {query.isFetchNextPageError ? (
+        <Notice message="No pudimos cargar más respuestas." action={retry} />
+      ) : (
+        <Skeleton layout="readerRow" count={1} />
+      )}
+    </Column>
+  );
 }
 
 export function ThreadList({ debate, thread, outbox, onReply, onAnswerSeen }: ThreadListProps) {
   const { query, answers, scrollTarget } = thread;
-  const listRef = useRef<FlashListRef<ThreadRow>>(null);
-  const [isLaidOut, setIsLaidOut] = useState(false);
+  const rows: ThreadRow[] = [...answers, ...outbox.outgoingAnswers];
+  const targetIndex = findTargetIndex(rows, scrollTarget);
+  const { listRef, onScrollToIndexFailed, repeatScroll } = useScrollTarget<ThreadRow>(
+    scrollTarget,
+    targetIndex,
+  );
   const [firstUnreadId] = useState(debate.firstUnreadAnswerId);
+  const [initialRowCount] = useState((targetIndex ?? 0) + ROWS_PER_SCREEN);
 
-  const rows: ThreadRow[] = [
-    ...(query.hasPreviousPage ? [] : [{ type: 'question', key: 'question' } as const]),
-    ...answers.map(answer => ({ type: 'answer', key: answer.id, answer }) as const),
-    ...outbox.outgoingAnswers.map(
-      item => ({ type: 'outgoing', key: item.outgoing.key, ...item }) as const,
-    ),
-  ];
-  const [initialIndex] = useState(() => findTargetIndex(rows, scrollTarget));
-
-  const scrollToTarget = useEffectEvent((target: ScrollTarget) => {
-    void listRef.current?.scrollToIndex({ index: findTargetIndex(rows, target), animated: false });
-  });
-  useEffect(() => {
-    if (isLaidOut) scrollToTarget(scrollTarget);
-  }, [scrollTarget, isLaidOut]);
-
-  function reportLastVisibleAnswer() {
-    if (!isLaidOut) return;
-    const visibleEnd = (listRef.current?.computeVisibleIndices().endIndex ?? -1) + 1;
-    const lastVisible = rows
-      .slice(0, Math.max(0, visibleEnd))
-      .filter(row => row.type === 'answer')
-      .at(-1);
-    if (lastVisible) onAnswerSeen(lastVisible.key);
-  }
-  // After every render, because an answer can come into view without any scrolling.
-  useEffect(reportLastVisibleAnswer);
+  const reportVisibleAnswers = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<ThreadRow>[] }) => {
+      for (const { item } of viewableItems) if (isAnswer(item)) onAnswerSeen(item.id);
+    },
+    [onAnswerSeen],
+  );
 
   function renderRow(row: ThreadRow) {
-    if (row.type === 'question') return <QuestionCard debate={debate} />;
-    if (row.type === 'outgoing') {
+    if (isAnswer(row)) {
+      const isHighlighted =
+        row.id === scrollTarget.answerId && scrollTarget.position === 'highlighted';
       return (
-        <OutgoingAnswerRow
-          outgoing={row.outgoing}
-          isSending={row.isSending}
-          onRetry={() => outbox.sendAnswer(row.outgoing)}
-          onDiscard={() => outbox.discardAnswer(row.key)}
+        <AnswerRow
+          answer={row}
+          isFirstUnread={row.id === firstUnreadId}
+          isHighlighted={isHighlighted}
+          onReply={onReply}
+          onQuotationPress={thread.jumpToAnswer}
         />
       );
     }
+    // The row grows when sending fails, and its retry button must stay in view.
     return (
-      <AnswerRow
-        answer={row.answer}
-        isFirstUnread={row.key === firstUnreadId}
-        isHighlighted={row.key === scrollTarget.answerId && scrollTarget.position === 'highlighted'}
-        onReply={onReply}
-        onQuotationPress={thread.jumpToAnswer}
-      />
+      <View onLayout={scrollTarget.position === 'end' ? repeatScroll : undefined}>
+        <OutgoingAnswerRow
+          {...row}
+          onRetry={() => outbox.sendAnswer(row.outgoing)}
+          onDiscard={() => outbox.discardAnswer(row.outgoing.key)}
+        />
+      </View>
     );
   }
 
-  function renderFooter() {
-    if (query.hasNextPage)
-      return (
-        <Column padding="lg">
-          <Skeleton layout="readerRow" count={1} />
-        </Column>
-      );
-    return rows.length === 1 && answers.length === 0 ? (
-      <StateMessage
-        icon="messages-square"
-        title="Todavía nadie respondió"
-        message="Animate: la primera respuesta puede ser la tuya."
-      />
-    ) : null;
-  }
-
-  const retryPage = () =>
-    fetchAdjacentPage(query, query.isFetchPreviousPageError ? 'previous' : 'next');
   return (
-    <>
-      {(query.isFetchPreviousPageError || query.isFetchNextPageError) && (
-        <Notice
-          message="No pudimos cargar más respuestas."
-          action={{ label: 'Reintentar', onPress: retryPage }}
+    <FlatList
+      ref={listRef}
+      data={rows}
+      keyExtractor={row => (isAnswer(row) ? row.id : row.outgoing.key)}
+      renderItem={({ item }) => renderRow(item)}
+      ListHeaderComponent={
+        <>
+          <QuestionCard debate={debate} />
+          {query.hasPreviousPage && <PreviousAnswersButton query={query} />}
+        </>
+      }
+      ListFooterComponent={query.hasNextPage ? <NextAnswersFooter query={query} /> : null}
+      ListEmptyComponent={
+        <StateMessage
+          icon="messages-square"
+          title="Todavía nadie respondió"
+          message="Animate: la primera respuesta puede ser la tuya."
         />
-      )}
-      <FlashList
-        ref={listRef}
-        data={rows}
-        keyExtractor={row => row.key}
-        getItemType={row => row.type}
-        renderItem={({ item }) => renderRow(item)}
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-        ListFooterComponent={renderFooter()}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        onLoad={() => setIsLaidOut(true)}
-        onScroll={reportLastVisibleAnswer}
-        onStartReached={() => void fetchAdjacentPage(query, 'previous')}
-        onEndReached={() => void fetchAdjacentPage(query, 'next')}
-      />
-    </>
+      }
+      contentContainerStyle={styles.content}
+      initialNumToRender={initialRowCount}
+      windowSize={9}
+      maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
+      keyboardShouldPersistTaps="handled"
+      viewabilityConfig={VIEWABILITY}
+      onViewableItemsChanged={reportVisibleAnswers}
+      onScrollToIndexFailed={onScrollToIndexFailed}
+      onEndReached={() => void fetchAdjacentPage(query, 'next')}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { AnswerListQuery, DebateDetail } from '@solapa/contract';
+import type { DebateDetail } from '@solapa/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
@@ -47,7 +47,7 @@ export function useThread(debate: DebateDetail, linkedAnswerId: string | undefin
 
   // The page before the anchor is loaded first, so that the list opens with its context in place.
   const { hasPreviousPage, isFetching, isError, fetchPreviousPage } = query;
-  const firstPageParam = query.data?.pageParams[0] as AnswerListQuery | undefined;
+  const firstPageParam = query.data?.pageParams[0];
   const lacksContext = hasPreviousPage && !isError && !firstPageParam?.cursor;
   useEffect(() => {
     if (lacksContext && !isFetching) void fetchPreviousPage();

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { getTagState, searchTags, setTagState } from '../../utils/tags';
 import { SHELF_FILTER_LABELS, type DiscoverSearch } from './useDiscoverSearch';
 
-const MAX_OFFERED_TAGS = 3;
+const MAX_OFFERED_TAGS = 2;
 
 export function DiscoverChips({ search }: { search: DiscoverSearch }) {
   const navigation = useAppNavigation();

@@ -59,7 +59,7 @@ export function EntryCover({ entry: { book } }: { entry: LibraryEntry }) {
   const navigation = useAppNavigation();
   const columnWidth = (useWindowDimensions().width - 2 * SPACING.lg) / GRID_COLUMN_COUNT;
   return (
-    <Column align="center">
+    <Column align="center" style={{ width: columnWidth }}>
       <Touchable
         role="link"
         label={describeBook(book)}

@@ -11,6 +11,7 @@ const TOP_TAG_TITLES = { genre: 'Géneros más leídos', trope: 'Tropos más le�
 
 export function YearOverview({ year, summary }: { year: number; summary: YearSummary }) {
   const { lines, countsByMonth, pageCount } = summary;
+  const areAllLengthsKnown = lines.every(line => line.entry.book.pages !== null);
   const counts = countTags(lines.map(line => line.entry.book));
   const rankedTags = useTags()
     .map(tag => ({ ...tag, count: counts[tag.id] ?? 0 }))
@@ -24,7 +25,12 @@ export function YearOverview({ year, summary }: { year: number; summary: YearSum
         <>
           <Row gap="md" align="stretch">
             <StatTile value={lines.length} label={lines.length === 1 ? 'Libro' : 'Libros'} />
-            <StatTile value={pageCount} label="Páginas" />
+            {pageCount > 0 && (
+              <StatTile
+                value={pageCount}
+                label={areAllLengthsKnown ? 'Páginas' : 'Páginas, como mínimo'}
+              />
+            )}
           </Row>
           <Card>
             <MonthChart countsByMonth={countsByMonth} />

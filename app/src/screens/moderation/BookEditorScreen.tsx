@@ -83,7 +83,7 @@ export function BookEditorScreen({ route }: ScreenProps<'BookEditor'>) {
       <Toolbar>{tagError !== undefined && <Notice isError message={tagError} />}</Toolbar>
       <ScrollContent>
         {bookId !== undefined && <CoverEditor bookId={bookId} />}
-        <Column gap="xs">
+        <Column gap="sm">
           {TEXT_INPUTS.map(input => (
             <FormTextField key={input.name} control={control} {...input} />
           ))}

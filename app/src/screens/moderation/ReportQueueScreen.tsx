@@ -37,9 +37,9 @@ function ReportCard({
       {(content.editedAt ?? '') > createdAt && (
         <Badge label="Editado después del reporte" icon="pencil" />
       )}
-      <Spoiler contentId={report.id} isSpoiler={content.spoiler}>
+      <Spoiler isSpoiler={content.spoiler}>
         {content.kind === 'video' && <VideoBody video={content} />}
-        {reportedText !== '' && <CollapsibleText key={report.id} text={reportedText} />}
+        {reportedText !== '' && <CollapsibleText text={reportedText} />}
       </Spoiler>
       <BookInset book={report.book} />
       <Row wrap>

@@ -16,7 +16,7 @@ export function SuggestBookScreen({ route, navigation }: ScreenProps<'SuggestBoo
       <Text color="quiet">
         Con el ISBN, o con el título y el autor, buscamos el resto de los datos.
       </Text>
-      <Column gap="xs">
+      <Column gap="sm">
         <FormTextField control={control} name="isbn13" {...ISBN_INPUT} />
         <FormTextField control={control} name="title" label="Título" />
         <FormTextField control={control} name="authors" {...AUTHORS_INPUT} />

@@ -4,16 +4,17 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../appServices';
 import { isSupersededBy, type LibraryChange } from './libraryChange';
 
-const INITIAL_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 30_000;
 
 export interface QueueState {
   changes: LibraryChange[];
 }
 
-interface QueueHandlers {
+interface QueueOptions {
   send(change: LibraryChange): Promise<void>;
   onRefused(change: LibraryChange, error: SolapaError): void;
+  /** The delay after a first failure. It doubles with each further one. */
+  initialBackoffMs: number;
 }
 
 /** Whether sending the same change again could never succeed. */
@@ -34,7 +35,7 @@ export class ChangeQueue {
 
   constructor(
     readonly store: StoreApi<QueueState>,
-    private readonly handlers: QueueHandlers,
+    private readonly options: QueueOptions,
   ) {}
 
   start(): Unsubscribe {
@@ -78,12 +79,12 @@ export class ChangeQueue {
 
     this.isSending = true;
     try {
-      await this.handlers.send(change);
+      await this.options.send(change);
       this.settle(change);
     } catch (error) {
       if (isRefusal(error)) {
         this.settle(change);
-        this.handlers.onRefused(change, error);
+        this.options.onRefused(change, error);
       } else {
         this.scheduleRetry(error);
       }
@@ -103,6 +104,8 @@ export class ChangeQueue {
   private scheduleRetry(error: unknown) {
     if (error instanceof SolapaError && error.retryAfterSeconds)
       this.pausedUntil = Date.now() + error.retryAfterSeconds * 1000;
-    this.scheduleSend(Math.min(MAX_BACKOFF_MS, INITIAL_BACKOFF_MS * 2 ** this.failureCount++));
+    this.scheduleSend(
+      Math.min(MAX_BACKOFF_MS, this.options.initialBackoffMs * 2 ** this.failureCount++),
+    );
   }
 }

@@ -72,6 +72,7 @@ export async function openSessionScope(
   ]);
 
   const changeQueue = new ChangeQueue(queueStore, {
+    initialBackoffMs: 500,
     send: change => sendChange(api, queryClient, change),
     onRefused(change, error) {
       showToast({
