@@ -8,7 +8,7 @@ import {
 } from '@solapa/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { generateEdits } from '../src/catalogue/search/typos';
+import { listTypoVariants } from '../src/catalogue/search/typos';
 import { startTestBackend } from './support/testBackend';
 
 const { visitor, createBooks, query } = await startTestBackend();
@@ -68,7 +68,7 @@ for (const { id, ratingCount, stars } of books) {
 
 function createTextMatcher(text, forgivesTypos) {
   const matchers = splitWords(text).map((typed, index, all) => {
-    const edits = forgivesTypos && typed.length >= 3 ? generateEdits(typed) : [];
+    const edits = forgivesTypos ? listTypoVariants(typed) : [];
     const prefixes =
       index < all.length - 1
         ? []

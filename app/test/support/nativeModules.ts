@@ -33,11 +33,6 @@ jest.mock('expo-video', () => {
   return { VideoView: 'VideoView', useVideoPlayer: () => player };
 });
 
-// A phone has React Native's FormData with Expo's additions, not Node's.
-globalThis.FormData = require('expo/src/winter/FormData').installFormDataPatch(
-  require('react-native/Libraries/Network/FormData').default,
-);
-
 // A phone has React Native's FormData, not Node's.
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 

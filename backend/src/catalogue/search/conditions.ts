@@ -15,7 +15,7 @@ import type { Viewer } from '../../http/route';
 import { toTitleKey } from '../workIdentity';
 import { toAuthorLexeme, toSeriesLexeme, toTagLexeme } from './lexemes';
 import { scanBooks } from './sortedScan';
-import { buildExactQuery, buildTolerantQuery } from './typos';
+import { buildTolerantQuery, buildWordQueries } from './textQuery';
 
 type Condition = RawBuilder<boolean>;
 
@@ -24,7 +24,8 @@ export interface SearchScope {
   /** A tsquery for the text as typed. */
   exactQuery: string;
   /** Equal to `exactQuery`, unless that matches less than a page and typos are forgiven. */
-  tolerantQuery: string;
+  resolveTolerantQuery(): Promise<string>;
+  /** The scope holds few books, whatever the text and tags are. */
   isSelective: boolean;
   /** Combines tsqueries with the rest of the scope into a condition on `books as b`. */
   toCondition(tsqueries: string[]): Condition;
@@ -68,13 +69,11 @@ function buildLiteralCondition(text: string): Condition | null {
 }
 
 async function fillsPage(db: Database, tsquery: string): Promise<boolean> {
-  const scan = { condition: matchesTsquery(tsquery), isSelective: false };
-  const rows = await scanBooks(db, scan, {
+  const matches = await scanBooks(db, matchesTsquery(tsquery), {
     sort: 'most_rated',
-    after: null,
     limit: LIMITS.pageSize,
   });
-  return rows.length === LIMITS.pageSize;
+  return matches.length === LIMITS.pageSize;
 }
 
 /** Typo tolerance depends on the text alone, so that a chip leaves as many books as it says. */
@@ -87,8 +86,8 @@ export async function resolveSearchScope(
   const shelfCondition = buildShelfCondition(viewer, query.shelf);
   const literalCondition = buildLiteralCondition(text);
   const words = literalCondition ? [] : splitWords(text);
-  const exactQuery = buildExactQuery(words);
-  const forgivesTypos = words.length > 0 && !(await fillsPage(db, exactQuery));
+  const wordQueries = await buildWordQueries(db, words);
+  const exactQuery = matchAll(wordQueries);
   const collectionQuery = matchAll([
     query.author ? quoteLexeme(toAuthorLexeme(query.author)) : '',
     query.series ? quoteLexeme(toSeriesLexeme(query.series)) : '',
@@ -96,12 +95,11 @@ export async function resolveSearchScope(
 
   return {
     exactQuery,
-    tolerantQuery: forgivesTypos ? await buildTolerantQuery(db, words) : exactQuery,
-    isSelective:
-      forgivesTypos ||
-      literalCondition !== null ||
-      collectionQuery !== '' ||
-      query.shelf === 'want',
+    isSelective: Boolean(literalCondition ?? collectionQuery) || query.shelf === 'want',
+    async resolveTolerantQuery() {
+      if (words.length === 0 || (await fillsPage(db, exactQuery))) return exactQuery;
+      return buildTolerantQuery(db, words, wordQueries);
+    },
     toCondition: tsqueries =>
       sql`(${matchesTsquery(matchAll([...tsqueries, collectionQuery]))}
         and ${literalCondition ?? sql`true`} and ${shelfCondition})`,

@@ -8,20 +8,26 @@ import {
   type TagKind,
   type TagSample,
 } from '@solapa/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import { requireFound } from '../../database/rows';
 import type { Viewer } from '../../http/route';
-import { buildTagQuery, resolveSearchScope, type SearchScope } from './conditions';
+import { buildTagQuery, resolveSearchScope } from './conditions';
 
 const SAMPLE_SIZE = sql.lit(LIMITS.exactResultCount);
 
-async function sampleTags(db: Database, scope: SearchScope, filter: TagFilter): Promise<TagSample> {
+async function sampleTags(
+  db: Database,
+  condition: RawBuilder<boolean>,
+  isSparse: boolean,
+): Promise<TagSample> {
+  // A limit that the planner can see tempts it to scan the table, which only pays for common matches.
+  const visibleLimit = isSparse ? sql`all` : sql`${SAMPLE_SIZE} + 1`;
   const { rows } = await sql<TagSample>`
-    with matched as materialized (
-      select b.genres || b.tropes as tags from books b
-      where ${scope.toCondition([scope.tolerantQuery, buildTagQuery(filter)])}
-      limit ${SAMPLE_SIZE} + 1
+    with candidates as materialized (
+      select b.genres || b.tropes as tags from books b where ${condition} limit ${visibleLimit}
+    ), matched as (
+      table candidates limit ${SAMPLE_SIZE} + 1
     ), totals as (
       select tag, count(*) as total
       from (select unnest(tags) as tag from (table matched limit ${SAMPLE_SIZE}) as sample) as tags
@@ -39,15 +45,29 @@ export async function countFacets(
   query: BookQuery,
 ): Promise<BookFacets> {
   const scope = await resolveSearchScope(db, viewer, query);
-  const sampleAdditions = async (kind: TagKind) => {
-    const filter = getWideningFilter(query, kind);
-    return filter && sampleTags(db, scope, filter);
-  };
-  const [tags, results, genre, trope] = await Promise.all([
-    db.selectFrom('tags').select(['id', 'kind']).execute(),
-    sampleTags(db, scope, query),
-    sampleAdditions('genre'),
-    sampleAdditions('trope'),
-  ]);
-  return buildFacets(tags, results, { genre, trope });
+
+  async function countMatches(textQuery: string): Promise<BookFacets> {
+    const sampleMatches = (filter: TagFilter) =>
+      sampleTags(
+        db,
+        scope.toCondition([textQuery, buildTagQuery(filter)]),
+        textQuery !== scope.exactQuery,
+      );
+    const sampleAdditions = async (kind: TagKind) => {
+      const filter = getWideningFilter(query, kind);
+      return filter && sampleMatches(filter);
+    };
+    const [tags, results, genre, trope] = await Promise.all([
+      db.selectFrom('tags').select(['id', 'kind']).execute(),
+      sampleMatches(query),
+      sampleAdditions('genre'),
+      sampleAdditions('trope'),
+    ]);
+    return buildFacets(tags, results, { genre, trope });
+  }
+
+  const exactFacets = await countMatches(scope.exactQuery);
+  if (exactFacets.total >= LIMITS.pageSize) return exactFacets;
+  const tolerantQuery = await scope.resolveTolerantQuery();
+  return tolerantQuery === scope.exactQuery ? exactFacets : countMatches(tolerantQuery);
 }

@@ -1,7 +1,7 @@
 // A book's `search_vector` holds its words and everything else that it can be filtered by, so that
 // one GIN scan intersects them all. A leading symbol keeps the kinds of lexeme apart.
 import { normalizeText, splitWords } from '@solapa/contract';
-import { matchPrefix, quoteLexeme } from '../../database/tsquery';
+import { quoteLexeme } from '../../database/tsquery';
 import { toAuthorKey } from '../workIdentity';
 
 /** Prefixes up to this length are stored, because GIN expands a prefix to every word that has it. */
@@ -19,7 +19,10 @@ interface SearchableBook {
 export const toTagLexeme = (tagId: string) => `#${tagId}`;
 export const toAuthorLexeme = (name: string) => `@${toAuthorKey(name)}`;
 export const toSeriesLexeme = (series: string) => `=${normalizeText(series)}`;
-const toPrefixLexeme = (prefix: string) => `^${prefix}`;
+/** Null for a prefix that is too long to be stored. */
+export function toPrefixLexeme(prefix: string): string | null {
+  return Array.from(prefix).length <= STORED_PREFIX_LENGTH ? `^${prefix}` : null;
+}
 
 export function getSearchableWords({
   title,
@@ -39,15 +42,10 @@ export function buildSearchVector(book: SearchableBook): string {
   const words = getSearchableWords(book);
   const lexemes = new Set([
     ...words,
-    ...words.flatMap(getStoredPrefixes).map(toPrefixLexeme),
+    ...words.flatMap(getStoredPrefixes).flatMap(prefix => toPrefixLexeme(prefix) ?? []),
     ...[...book.genres, ...book.tropes].map(toTagLexeme),
     ...book.authors.map(toAuthorLexeme),
     ...(book.series ? [toSeriesLexeme(book.series)] : []),
   ]);
   return [...lexemes].map(quoteLexeme).join(' ');
-}
-
-export function matchWordPrefix(prefix: string): string {
-  const isStored = Array.from(prefix).length <= STORED_PREFIX_LENGTH;
-  return isStored ? quoteLexeme(toPrefixLexeme(prefix)) : matchPrefix(prefix);
 }

@@ -6,37 +6,41 @@ import {
   type BookSort,
   type Page,
 } from '@solapa/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import { decodeCursor, toPage } from '../../database/paging';
-import { matchNone } from '../../database/tsquery';
 import type { Viewer } from '../../http/route';
-import { toBook } from '../bookColumns';
+import { BOOK_COLUMNS, toBook } from '../bookColumns';
 import { buildTagQuery, hasExactTitle, resolveSearchScope, type SearchScope } from './conditions';
-import { scanBooks, type Scan, type SortedBookRow, type SortKey } from './sortedScan';
+import { scanBooks, type Match, type SortKey } from './sortedScan';
+
+interface Tier {
+  condition: RawBuilder<boolean>;
+  isSelective: boolean;
+}
 
 /** Disjoint result sets, listed one after another. Best match: exact titles, words, typos. */
-function buildTiers(scope: SearchScope, query: BookQuery): Scan[] {
-  const { exactQuery, tolerantQuery, isSelective } = scope;
+async function* generateTiers(scope: SearchScope, query: BookQuery): AsyncGenerator<Tier> {
+  const { exactQuery, isSelective } = scope;
   const tagQuery = buildTagQuery(query);
   if (query.sort !== 'relevance' || !query.q || !exactQuery) {
-    return [{ condition: scope.toCondition([tolerantQuery, tagQuery]), isSelective }];
+    yield {
+      condition: scope.toCondition([await scope.resolveTolerantQuery(), tagQuery]),
+      isSelective,
+    };
+    return;
   }
 
   const matchesAsTyped = scope.toCondition([exactQuery, tagQuery]);
   const isExactTitle = hasExactTitle(query.q);
-  // `is true` leaves the title indexes as the only usable ones.
-  const tiers: Scan[] = [
-    { condition: sql`(${isExactTitle} and ${matchesAsTyped} is true)`, isSelective: true },
-    { condition: sql`(${matchesAsTyped} and ${isExactTitle} is not true)`, isSelective },
-  ];
-  if (tolerantQuery !== exactQuery) {
-    tiers.push({
-      condition: scope.toCondition([tolerantQuery, matchNone([exactQuery]), tagQuery]),
-      isSelective,
-    });
-  }
-  return tiers;
+  // An `is` test cannot use an index, so each tier is driven by its first condition.
+  yield { condition: sql`(${isExactTitle} and ${matchesAsTyped} is true)`, isSelective: true };
+  yield { condition: sql`(${matchesAsTyped} and ${isExactTitle} is not true)`, isSelective };
+
+  const tolerantQuery = await scope.resolveTolerantQuery();
+  if (tolerantQuery === exactQuery) return;
+  const matchesWithTypos = scope.toCondition([tolerantQuery, tagQuery]);
+  yield { condition: sql`(${matchesWithTypos} and ${matchesAsTyped} is not true)`, isSelective };
 }
 
 function isInt32(value: unknown): value is number {
@@ -50,30 +54,47 @@ function decodeSearchCursor(cursor: string, sort: BookSort) {
   return { tier, key, id };
 }
 
+async function loadBooksInOrder(db: Database, ids: string[]): Promise<Book[]> {
+  const rows = await db
+    .selectFrom('books as b')
+    .select(BOOK_COLUMNS)
+    .where(sql<boolean>`b.id = any(${ids})`)
+    .execute();
+  return rows.map(toBook).sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
+}
+
 export async function searchBooks(
   db: Database,
   viewer: Viewer,
   query: BookQuery,
 ): Promise<Page<Book>> {
   const start = query.cursor ? decodeSearchCursor(query.cursor, query.sort) : null;
-  const tiers = buildTiers(await resolveSearchScope(db, viewer, query), query);
+  const scope = await resolveSearchScope(db, viewer, query);
 
-  const matches: { tier: number; row: SortedBookRow }[] = [];
-  for (const [tier, scan] of tiers.entries()) {
-    const limit = LIMITS.pageSize + 1 - matches.length;
-    if (limit === 0 || tier < (start?.tier ?? 0)) continue;
-    const rows = await scanBooks(db, scan, {
-      sort: query.sort,
-      after: tier === start?.tier ? start : null,
-      limit,
-    });
-    matches.push(...rows.map(row => ({ tier, row })));
+  const matches: (Match & { tier: number })[] = [];
+  let tier = 0;
+  for await (const { condition, isSelective } of generateTiers(scope, query)) {
+    if (tier >= (start?.tier ?? 0)) {
+      const limit = LIMITS.pageSize + 1 - matches.length;
+      const after = tier === start?.tier ? start : null;
+      const tierMatches = await scanBooks(db, condition, {
+        sort: query.sort,
+        limit,
+        after,
+        isSelective,
+      });
+      matches.push(...tierMatches.map(match => ({ ...match, tier })));
+    }
+    if (matches.length > LIMITS.pageSize) break;
+    tier++;
   }
 
-  const { items, nextCursor } = toPage(matches, ({ tier, row }) => [
-    tier,
-    row.sort_key,
-    row.book_id,
-  ]);
-  return { items: items.map(({ row }) => toBook(row)), nextCursor };
+  const { items, nextCursor } = toPage(matches, ({ tier, key, id }) => [tier, key, id]);
+  return {
+    items: await loadBooksInOrder(
+      db,
+      items.map(match => match.id),
+    ),
+    nextCursor,
+  };
 }

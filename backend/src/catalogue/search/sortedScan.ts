@@ -1,75 +1,77 @@
+// Left to choose between the sort index and the search index, the planner scans the whole table
+// whenever it misestimates a search. These strategies each have a bounded cost instead.
 import type { BookSort } from '@solapa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
-import { BOOK_COLUMNS, type BookRow } from '../bookColumns';
+
+type Condition = RawBuilder<boolean>;
+
+const BY_POPULARITY = sql`(-b.rating_count)`;
 
 /** Each order is ascending by (key, id). All but `series` have an index on exactly that. */
 const SORT_KEYS: Record<BookSort, RawBuilder<unknown>> = {
-  relevance: sql`(-b.rating_count)`,
-  most_rated: sql`(-b.rating_count)`,
+  relevance: BY_POPULARITY,
+  most_rated: BY_POPULARITY,
   best_rated: sql`(-b.rating_score)`,
   newest: sql`(-coalesce(b.year, -9999))`,
   title: sql`b.sort_title`,
   series: sql`coalesce(b.series_number * 1000, 1e9)::int`,
 };
 
-const INDEX_SCAN_ROWS = 1500;
+/** The predicates of the partial search indexes. Each selects a leading segment of its orders. */
+const OFTEN_RATED: Condition = sql`b.rating_count >= 5`;
+const RATED_OR_EARLY: Condition = sql`(b.rating_count > 0 or b.id <= 40000)`;
+const LEADING_SEGMENTS: Partial<Record<BookSort, Condition[]>> = {
+  relevance: [OFTEN_RATED, RATED_OR_EARLY],
+  most_rated: [OFTEN_RATED, RATED_OR_EARLY],
+  best_rated: [OFTEN_RATED],
+};
 
 export type SortKey = string | number;
-export type SortedBookRow = BookRow & { sort_key: SortKey };
 
-export interface Scan {
-  /** A condition on `books as b`. */
-  condition: RawBuilder<boolean>;
-  /** Whether `condition` is known to match few books. */
-  isSelective: boolean;
+export interface Match {
+  id: string;
+  key: SortKey;
 }
 
-interface ScanWindow {
+interface ScanOptions {
   sort: BookSort;
-  after: { key: SortKey; id: string } | null;
   limit: number;
+  after?: Match | null;
+  /** The condition is known to match few books, so all of them are sorted. */
+  isSelective?: boolean;
 }
 
-function loadBooks(db: Database, matches: RawBuilder<{ id: string; sort_key: SortKey }>) {
-  return db
-    .selectFrom(matches.as('match'))
-    .innerJoin('books as b', 'b.id', 'match.id')
-    .select([...BOOK_COLUMNS, 'match.sort_key'])
-    .orderBy('match.sort_key')
-    .orderBy('match.id')
-    .execute();
-}
-
-/**
- * A broad condition fills a page within the first rows of the sort index; any other is cheaper to
- * match in full and sort. The planner's choice between the two scans the whole table when it
- * misestimates, so this tries a bounded index scan first and then falls back.
- */
+/** The first `limit` books after `after` that satisfy `condition`, a condition on `books as b`. */
 export async function scanBooks(
   db: Database,
-  { condition, isSelective }: Scan,
-  { sort, after, limit }: ScanWindow,
-): Promise<SortedBookRow[]> {
-  const sortKey = SORT_KEYS[sort];
-  const isAfterCursor = after ? sql`(${sortKey}, b.id) > (${after.key}, ${after.id})` : sql`true`;
+  condition: Condition,
+  { sort, limit, after, isSelective }: ScanOptions,
+): Promise<Match[]> {
+  const columns = sql`b.id, ${SORT_KEYS[sort]} as key`;
+  const isAfterCursor = after
+    ? sql`(${SORT_KEYS[sort]}, b.id) > (${after.key}, ${after.id})`
+    : sql`true`;
+  const firstInOrder = sql`order by key, id limit ${limit}`;
+  const segments = LEADING_SEGMENTS[sort] ?? [];
 
-  if (!isSelective && sort !== 'series') {
-    const rows = await loadBooks(
-      db,
-      sql`(select id, sort_key from (
-        select b.id, ${sortKey} as sort_key, ${condition} as is_match from books b
-        where ${isAfterCursor} order by sort_key, id limit ${sql.lit(INDEX_SCAN_ROWS)}
-      ) as scanned where is_match order by sort_key, id limit ${limit})`,
-    );
+  const scanFirstRows = sql<Match>`
+    select id, key from (
+      select ${columns}, ${condition} as is_match from books b where ${isAfterCursor}
+      order by key, id limit ${sql.lit(segments.length > 0 ? 400 : 1500)}
+    ) as scanned where is_match ${firstInOrder}`;
+  // The planner disregards the outer limit for a materialized CTE, and an `is` test for an index.
+  const sortMatchesIn = (segment: Condition) => sql<Match>`
+    with matches as materialized (
+      select ${columns} from books b where ${condition} and ${segment} and (${isAfterCursor}) is true
+    ) table matches ${firstInOrder}`;
+
+  const { rows: firstRows } = isSelective ? { rows: [] } : await scanFirstRows.execute(db);
+  if (firstRows.length === limit) return firstRows;
+  // With no match among the first rows, there are few enough to sort them all.
+  for (const segment of firstRows.length > 0 ? segments : []) {
+    const { rows } = await sortMatchesIn(segment).execute(db);
     if (rows.length === limit) return rows;
   }
-  // `offset 0` keeps the planner from pushing the limit down into an index scan.
-  return loadBooks(
-    db,
-    sql`(select id, sort_key from (
-      select b.id, ${sortKey} as sort_key from books b
-      where ${condition} and ${isAfterCursor} offset 0
-    ) as matched order by sort_key, id limit ${limit})`,
-  );
+  return (await sortMatchesIn(sql`true`).execute(db)).rows;
 }

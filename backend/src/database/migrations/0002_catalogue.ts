@@ -42,6 +42,10 @@ create table books (
 );
 -- Every search scans the pending list linearly, so it is kept short.
 create index books_search on books using gin (search_vector) with (gin_pending_list_limit = 256);
+create index books_search_often_rated on books using gin (search_vector)
+  with (gin_pending_list_limit = 256) where rating_count >= 5;
+create index books_search_rated_or_early on books using gin (search_vector)
+  with (gin_pending_list_limit = 256) where rating_count > 0 or id <= 40000;
 create index books_most_rated on books ((-rating_count), id);
 create index books_best_rated on books ((-rating_score), id);
 create index books_newest on books ((-coalesce(year, -9999)), id);
