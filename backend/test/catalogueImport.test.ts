@@ -60,6 +60,14 @@ describe('import-books', () => {
     expect(await listBooks()).toMatchObject([{ title: 'Uno', isbn13: null }]);
   });
 
+  test.each(['9788420437484.0', '"9,788,420,437,484"', "'9788420437484"])(
+    'reads the ISBN that a spreadsheet saved as %s',
+    async cell => {
+      await importCsv(`title,authors,isbn\nUno,Ana,${cell}`);
+      expect(await listBooks()).toMatchObject([{ isbn13: '9788420437484' }]);
+    },
+  );
+
   test('resolves tags by id, name or alias', async () => {
     await importCsv(
       'title,authors,genres,tropes\nUno,Ana,Fantasía épica|terror,relación falsa|inventado',

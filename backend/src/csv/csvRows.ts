@@ -46,7 +46,7 @@ export function splitCell(cell: string, separator: string): string[] {
     .filter(Boolean);
 }
 
-/** Removes the `="…"` or leading apostrophe with which a spreadsheet keeps digits as text. */
-export function unwrapTextCell(cell: string): string {
-  return cell.replace(/^[='"]+|"+$/g, '');
+/** Removes what spreadsheets add to digits: `="…"`, an apostrophe, thousands commas or `.0`. */
+export function unwrapIsbnCell(cell: string): string {
+  return cell.replace(/^[='"]+|"+$|[.,]0{1,2}$|,(?=\d{3})/g, '');
 }

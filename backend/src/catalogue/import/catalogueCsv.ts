@@ -16,7 +16,7 @@ import {
   parseNumberCell,
   rejectRow,
   splitCell,
-  unwrapTextCell,
+  unwrapIsbnCell,
 } from '../../csv/csvRows';
 import { readCsvTable, type CsvRow } from '../../csv/csvTable';
 import { createBookRecord, type BookRecord } from '../bookRecord';
@@ -75,7 +75,7 @@ function toBookRecord(
 
   function readIsbns() {
     return readList('isbn').flatMap(text => {
-      const result = parseIsbn(unwrapTextCell(text));
+      const result = parseIsbn(unwrapIsbnCell(text));
       if (result.valid) return result.isbn13;
       reportDropped(`Se ignoró el ISBN «${text}». ${ISBN_MESSAGES[result.cause]}`);
       return [];

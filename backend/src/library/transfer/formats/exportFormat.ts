@@ -9,7 +9,7 @@ import {
   type ReadingStatus,
   type Timestamp,
 } from '@solapa/contract';
-import { isMissingValue, parseNumberCell, rejectRow, unwrapTextCell } from '../../../csv/csvRows';
+import { isMissingValue, parseNumberCell, rejectRow, unwrapIsbnCell } from '../../../csv/csvRows';
 import type { CsvRow } from '../../../csv/csvTable';
 import type { DateParser } from '../dateCells';
 import type { ImportedRow } from '../importedRow';
@@ -65,7 +65,7 @@ export function readStars(cell: string, { addNotice }: RowContext): number | nul
 }
 
 export function readIsbns(...cells: string[]): string[] {
-  return [...new Set(cells.flatMap(cell => toIsbn13(unwrapTextCell(cell)) ?? []))];
+  return [...new Set(cells.flatMap(cell => toIsbn13(unwrapIsbnCell(cell)) ?? []))];
 }
 
 export function readFlag(cell: string): boolean {
