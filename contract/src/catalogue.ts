@@ -3,7 +3,6 @@ import type { Timestamp } from './dates';
 import { enumField, optionalTextField, tagListField } from './fields';
 import { LENGTHS } from './limits';
 import { pageQuerySchema } from './paging';
-import type { RatingTotals } from './ratings';
 
 export const TAG_KINDS = ['genre', 'trope'] as const;
 export type TagKind = (typeof TAG_KINDS)[number];
@@ -18,6 +17,13 @@ export interface Tag {
   description: string;
   /** Whether seeing this trope on a book gives its plot away. */
   spoiler: boolean;
+}
+
+export interface RatingTotals {
+  ratingSum: number;
+  ratingCount: number;
+  /** Index 0 counts one-star ratings. */
+  ratingHist: number[];
 }
 
 export interface BookSummary {

@@ -1,17 +1,11 @@
 import { object } from 'yup';
+import type { RatingTotals } from './catalogue';
 import type { Timestamp } from './dates';
 import { integerField, REQUIRED_MESSAGE } from './fields';
 import { pageQuerySchema } from './paging';
 import type { ReaderSummary } from './readers';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
-
-export interface RatingTotals {
-  ratingSum: number;
-  ratingCount: number;
-  /** Index 0 counts one-star ratings. */
-  ratingHist: number[];
-}
 
 export interface Rating {
   userId: string;

@@ -1,4 +1,5 @@
-import type { AppServices, TokenStore, Unsubscribe } from '@solapa/app/src/services/appServices';
+import type { AppServices, TokenStore } from '@solapa/app/src/services/appServices';
+import type { Unsubscribe } from '@solapa/app/src/services/unsubscribe';
 import { createSocketConnection } from '@solapa/app/src/services/realtime/socketConnection';
 import { showToast } from '@solapa/app/src/utils/toast';
 import { BrowserDatePicker } from './BrowserDatePicker';

@@ -1,4 +1,5 @@
-import type { PushService, Unsubscribe } from '@solapa/app/src/services/appServices';
+import type { PushService } from '@solapa/app/src/services/appServices';
+import type { Unsubscribe } from '@solapa/app/src/services/unsubscribe';
 import type { ReaderNotification } from '@solapa/contract';
 
 type Listener = (notification: ReaderNotification) => void;

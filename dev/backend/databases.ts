@@ -6,7 +6,7 @@ import pg from 'pg';
 export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost/solapa_dev';
 
 /** The address of database `name` on the same server as the dev database. */
-export function getDatabaseUrl(name: string): string {
+function getDatabaseUrl(name: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = `/${name}`;
   return url.href;

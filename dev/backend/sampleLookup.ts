@@ -3,7 +3,7 @@ import { normalizeText } from '@solapa/contract';
 import sharp from 'sharp';
 
 /** Invented books, by ISBN. */
-export const SAMPLE_LOOKUP_BOOKS: Record<string, ExternalBook> = {
+const SAMPLE_LOOKUP_BOOKS: Record<string, ExternalBook> = {
   '9789870000013': {
     title: 'El faro de las polillas',
     authors: ['Amparo Quiroga'],

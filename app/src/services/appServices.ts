@@ -2,8 +2,7 @@ import type { CalendarDate, ReaderNotification } from '@solapa/contract';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType, Ref } from 'react';
 import type { RealtimeConnection } from './realtime/realtimeConnection';
-
-export type Unsubscribe = () => void;
+import type { Unsubscribe } from './unsubscribe';
 
 export interface TokenStore {
   read(): Promise<string | null>;

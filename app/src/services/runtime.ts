@@ -1,7 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { createApi } from './api/api';
-import type { AppServices, Unsubscribe } from './appServices';
+import type { AppServices } from './appServices';
+import type { Unsubscribe } from './unsubscribe';
 import { SessionManager } from './session/sessionManager';
 import { UsageReporter } from './usageReporter';
 

@@ -10,7 +10,7 @@ import { focusManager } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { ignoreError } from '../utils/errors';
 import type { Api } from './api/api';
-import type { Unsubscribe } from './appServices';
+import type { Unsubscribe } from './unsubscribe';
 import { readJson, removeByPrefix, STORAGE_KEYS, writeJson } from './storage/jsonStorage';
 
 const FLUSH_INTERVAL_MS = 30_000;

@@ -6,7 +6,7 @@ import {
   type TagFilter,
 } from '@solapa/contract';
 
-export type TagState = 'neutral' | 'included' | 'excluded';
+type TagState = 'neutral' | 'included' | 'excluded';
 
 export function findTags(tags: Tag[], tagIds: string[]): Tag[] {
   return tagIds.flatMap(tagId => tags.find(tag => tag.id === tagId) ?? []);

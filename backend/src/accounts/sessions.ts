@@ -6,7 +6,7 @@ import type { Caller } from '../http/route';
 
 const IDLE_CUTOFF = sql<string>`now() - interval '90 days'`;
 
-export function hashToken(token: string): Buffer {
+function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
 }
 

@@ -1,7 +1,7 @@
 import { SolapaError } from '@solapa/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
-import type { Unsubscribe } from '../appServices';
+import type { Unsubscribe } from '../unsubscribe';
 import { isSupersededBy, type LibraryChange } from './libraryChange';
 
 const MAX_BACKOFF_MS = 30_000;

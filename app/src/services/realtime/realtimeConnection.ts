@@ -1,5 +1,5 @@
 import type { JoinResult, ServerEventPayloads } from '@solapa/contract';
-import type { Unsubscribe } from '../appServices';
+import type { Unsubscribe } from '../unsubscribe';
 
 export interface RealtimeEvents extends ServerEventPayloads {
   connect: undefined;

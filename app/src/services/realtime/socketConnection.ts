@@ -1,6 +1,6 @@
-import type { ErrorBody, JoinResult } from '@solapa/contract';
+import type { ClientEvents, ErrorBody } from '@solapa/contract';
 import { onlineManager } from '@tanstack/react-query';
-import { io } from 'socket.io-client';
+import { io, type Socket } from 'socket.io-client';
 import type { RealtimeConnection } from './realtimeConnection';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
@@ -8,7 +8,7 @@ const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 export function createSocketConnection(apiUrl: string, token: string): RealtimeConnection {
   const [, origin, basePath] = /^(\w+:\/\/[^/]+)(.*)$/.exec(apiUrl) ?? [];
   // WebSocket only, so that several server processes need no sticky sessions.
-  const socket = io(origin, {
+  const socket: Socket<Record<string, () => void>, ClientEvents> = io(origin, {
     path: `${basePath}/socket.io`,
     auth: { token },
     transports: ['websocket'],
@@ -41,9 +41,7 @@ export function createSocketConnection(apiUrl: string, token: string): RealtimeC
       return () => void socket.off<string>(name, listener);
     },
     joinDebate: debateId =>
-      socket
-        .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-        .emitWithAck('debate:join', debateId) as Promise<JoinResult>,
+      socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck('debate:join', debateId),
     leaveDebate(debateId) {
       if (socket.connected) socket.emit('debate:leave', debateId);
     },

@@ -2,7 +2,7 @@ import { compareIds, type Answer, type DebateDetail } from '@solapa/contract';
 import { focusManager, InfiniteQueryObserver, type QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { Api } from '../api/api';
-import type { Unsubscribe } from '../appServices';
+import type { Unsubscribe } from '../unsubscribe';
 import { queryKeys } from '../queryKeys';
 import type { RealtimeConnection, RealtimeEvents } from './realtimeConnection';
 import {
@@ -154,5 +154,3 @@ export function createThreadSync(
 
   return { options, store, start, applyAnswer, applyRemoval };
 }
-
-export type ThreadSync = ReturnType<typeof createThreadSync>;

@@ -7,7 +7,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { ignoreError } from '../../utils/errors';
-import type { Unsubscribe } from '../appServices';
+import type { Unsubscribe } from '../unsubscribe';
 import { readJson, STORAGE_KEYS, writeJson } from './jsonStorage';
 
 const SAVE_DELAY_MS = 300;
