@@ -12,9 +12,8 @@ export async function listBookContents(
   bookId: string,
   cursor: Cursor,
 ): Promise<Page<Content>> {
-  const query = selectVisibleContents(db, viewer)
+  const query = selectVisibleContents(db, viewer, kind)
     .where('c.book_id', '=', bookId)
-    .where('c.kind', '=', kind)
     .where('c.debate_id', 'is', null);
   const page = await fetchNewestFirst(query, {
     orderBy: ['c.created_at', 'c.id'],

@@ -1,4 +1,5 @@
 import {
+  CONTENT_KINDS,
   createExcerpt,
   type Content,
   type ContentBase,
@@ -32,44 +33,58 @@ function selectQuotedAnswer(viewer: Viewer) {
       and ${isPublished('quoted')} and ${canSeeReader(viewer, 'author.id')}) end`;
 }
 
-/** Selects `contents as c`, hidden ones included. `viewer` only decides which quotations appear. */
-export function selectAllContents(db: Database, viewer: Viewer) {
-  return db
-    .selectFrom('contents as c')
-    .innerJoin('users as u', 'u.id', 'c.user_id')
-    .select([
-      ...READER_COLUMNS,
-      'c.id',
-      'c.kind',
-      'c.book_id',
-      'c.body',
-      'c.spoiler',
-      'c.hidden_by',
-      'c.created_at',
-      'c.edited_at',
-      'c.question',
-      'c.up_to_chapter',
-      'c.answer_count',
-      'c.last_activity_at',
-      'c.debate_id',
-      'c.reply_to_id',
-      'c.media_id',
-      'c.video_state',
-      'c.duration_sec',
-      'c.failure_message',
-      REVIEW_STARS.as('stars'),
-      selectQuotedAnswer(viewer).as('quoted'),
-    ]);
+const COMMON_COLUMNS = [
+  ...READER_COLUMNS,
+  'c.id',
+  'c.kind',
+  'c.book_id',
+  'c.body',
+  'c.spoiler',
+  'c.hidden_by',
+  'c.created_at',
+  'c.edited_at',
+] as const;
+
+function listKindColumns(kind: ContentKind, viewer: Viewer) {
+  switch (kind) {
+    case 'review':
+      return [REVIEW_STARS.as('stars')];
+    case 'post':
+      return [];
+    case 'debate':
+      return ['c.question', 'c.up_to_chapter', 'c.answer_count', 'c.last_activity_at'] as const;
+    case 'answer':
+      return ['c.debate_id', 'c.reply_to_id', selectQuotedAnswer(viewer).as('quoted')] as const;
+    case 'video':
+      return ['c.media_id', 'c.video_state', 'c.duration_sec', 'c.failure_message'] as const;
+  }
 }
 
-export function selectVisibleContents(db: Database, viewer: Viewer) {
-  return selectAllContents(db, viewer).where(canSeeContent(viewer, 'c'));
+type KindColumn = ReturnType<typeof listKindColumns>[number];
+
+/**
+ * Selects `contents as c` of `kind`, or of every kind, hidden ones included. `viewer` only decides
+ * which quotations appear.
+ */
+export function selectAllContents(db: Database, viewer: Viewer, kind?: ContentKind) {
+  const kindColumns = (kind ? [kind] : CONTENT_KINDS).flatMap<KindColumn>(selectedKind =>
+    listKindColumns(selectedKind, viewer),
+  );
+  const query = db
+    .selectFrom('contents as c')
+    .innerJoin('users as u', 'u.id', 'c.user_id')
+    .select([...COMMON_COLUMNS, ...kindColumns]);
+  return kind ? query.where('c.kind', '=', sql.lit(kind)) : query;
+}
+
+export function selectVisibleContents(db: Database, viewer: Viewer, kind?: ContentKind) {
+  return selectAllContents(db, viewer, kind).where(canSeeContent(viewer, 'c'));
 }
 
 export type ContentRow = InferResult<ReturnType<typeof selectAllContents>>[number];
 
 /** The table's checks guarantee that a kind's own columns are not null. */
-type KindColumns = { [Column in keyof ContentRow]: NonNullable<ContentRow[Column]> };
+type KindRow = { [Column in keyof ContentRow]: NonNullable<ContentRow[Column]> };
 
 function toQuotation(quoted: QuotedAnswer | null): Quotation | null {
   return (
@@ -82,7 +97,7 @@ function toQuotation(quoted: QuotedAnswer | null): Quotation | null {
 }
 
 const KIND_FIELDS: {
-  [Kind in ContentKind]: (row: KindColumns) => Omit<ContentOfKind<Kind>, keyof ContentBase>;
+  [Kind in ContentKind]: (row: KindRow) => Omit<ContentOfKind<Kind>, keyof ContentBase>;
 } = {
   review: row => ({ kind: 'review', body: row.body, stars: row.stars }),
   post: row => ({ kind: 'post', body: row.body }),
@@ -126,7 +141,7 @@ export function toContent<Kind extends ContentKind = ContentKind>(
     hidden: row.hidden_by !== null,
     createdAt: row.created_at,
     editedAt: row.edited_at,
-    ...KIND_FIELDS[row.kind](row as KindColumns),
+    ...KIND_FIELDS[row.kind](row as KindRow),
   };
   return content as ContentOfKind<Kind>;
 }
@@ -134,9 +149,8 @@ export function toContent<Kind extends ContentKind = ContentKind>(
 /** Includes the check of an answer's debate, which lists of answers make once instead. */
 function selectContentById(db: Database, viewer: Viewer, kind: ContentKind, id: string) {
   const isAuthor = sql`c.user_id = ${viewer?.id ?? null}`;
-  return selectVisibleContents(db, viewer)
+  return selectVisibleContents(db, viewer, kind)
     .where('c.id', '=', id)
-    .where('c.kind', '=', kind)
     .where(
       sql<boolean>`(c.debate_id is null or ${isAuthor}
         or (select ${canSeeContent(viewer, 'd')} from contents d where d.id = c.debate_id))`,

@@ -11,9 +11,8 @@ export async function findByIdempotencyKey<Kind extends ContentKind>(
   key: string | null,
 ): Promise<ContentOfKind<Kind> | undefined> {
   if (!key) return undefined;
-  const row = await selectAllContents(db, caller)
+  const row = await selectAllContents(db, caller, kind)
     .where('c.user_id', '=', caller.id)
-    .where('c.kind', '=', kind)
     .where('c.idempotency_key', '=', key)
     .executeTakeFirst();
   return row && toContent<Kind>(row);

@@ -1,10 +1,12 @@
 import { userInfo } from 'node:os';
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import { parse as parseArray } from 'postgres-array';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const MAX_PREPARED_STATEMENTS = 500;
 const MAX_PREPARED_PARAMETERS = 64;
+const TEXT_ARRAY_OID = 1009;
 
 /** Rewrites PostgreSQL's `2026-03-01 10:00:00.5+00` as `2026-03-01T10:00:00.500Z`. */
 function parseUtcTimestamp(text: string): string {
@@ -15,6 +17,8 @@ function parseUtcTimestamp(text: string): string {
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseUtcTimestamp);
 types.setTypeParser(pg.types.builtins.DATE, text => text);
+// pg depends on an older, much slower version of this parser.
+types.setTypeParser(TEXT_ARRAY_OID, text => parseArray(text));
 
 export function getClientConfig(connectionString: string): pg.ClientConfig {
   // pg takes the default role from $USER, which services often lack; psql asks the OS instead.
@@ -23,7 +27,8 @@ export function getClientConfig(connectionString: string): pg.ClientConfig {
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
+    // Starting the JIT compiler or a parallel worker takes longer than any request's query.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC -c datestyle=ISO',
   };
 }
 
@@ -52,8 +57,16 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
+      // With `client.query(config)`, every result stays in memory until a major garbage collection.
       const query = (text: string, values: unknown[]) =>
-        client.query({ name: getStatementName(text, values.length), text, values });
+        new Promise((resolve, reject) => {
+          const name = getStatementName(text, values.length);
+          client.query(
+            new pg.Query({ name, text, values }, (error, result) =>
+              error ? reject(error) : resolve(result),
+            ),
+          );
+        });
       // Kysely's other `query` overload takes a cursor, which is only used for streaming.
       return { query, release: () => client.release() } as unknown as PostgresPoolClient;
     },

@@ -27,7 +27,7 @@ function selectAnswers(
   boundaryId: string,
   limit: number,
 ) {
-  return selectVisibleContents(db, viewer)
+  return selectVisibleContents(db, viewer, 'answer')
     .where('c.debate_id', '=', debateId)
     .where(
       sql<boolean>`(select ${canSeeContent(viewer, 'd')} from contents d where d.id = ${debateId})`,
@@ -45,22 +45,14 @@ export async function listAnswers(
   query: AnswerListQuery,
 ): Promise<AnswerPage> {
   const [direction, boundaryId] = resolveWindow(query);
-  const rows = await selectAnswers(
-    db,
-    viewer,
-    debateId,
-    direction,
-    boundaryId ?? '0',
-    LIMITS.pageSize + 1,
-  );
-  if (rows.length === 0) await getContent(db, viewer, 'debate', debateId);
-
   const opposite = direction === 'from' ? 'before' : 'from';
-  const hasOppositePage =
-    boundaryId !== null &&
-    boundaryId !== MAX_ID &&
-    (await selectAnswers(db, viewer, debateId, opposite, boundaryId, 1)).length > 0;
-  const oppositeCursor = hasOppositePage ? encodeCursor([opposite, boundaryId]) : null;
+  const isInsideThread = boundaryId !== null && boundaryId !== MAX_ID;
+  const [rows, oppositeRows] = await Promise.all([
+    selectAnswers(db, viewer, debateId, direction, boundaryId ?? '0', LIMITS.pageSize + 1),
+    isInsideThread ? selectAnswers(db, viewer, debateId, opposite, boundaryId, 1) : [],
+  ]);
+  if (rows.length === 0) await getContent(db, viewer, 'debate', debateId);
+  const oppositeCursor = oppositeRows.length > 0 ? encodeCursor([opposite, boundaryId]) : null;
 
   const items = rows.slice(0, LIMITS.pageSize).map(row => toContent<'answer'>(row));
   const extraRow = rows[LIMITS.pageSize];

@@ -17,13 +17,12 @@ function fromUnreadAnswers(viewer: Viewer) {
 }
 
 function selectDebates(db: Database, viewer: Viewer) {
-  return selectVisibleContents(db, viewer)
+  return selectVisibleContents(db, viewer, 'debate')
     .innerJoin('books as b', 'b.id', 'c.book_id')
     .leftJoin('debate_readers as r', join =>
       join.onRef('r.debate_id', '=', 'c.id').on('r.user_id', '=', viewer?.id ?? null),
     )
-    .select(BOOK_SUMMARY_COLUMNS)
-    .where('c.kind', '=', 'debate');
+    .select(BOOK_SUMMARY_COLUMNS);
 }
 
 export async function getDebate(

@@ -1,8 +1,8 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
 import { SolapaError } from '@solapa/contract';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Context } from '../context';
 import { authorizeRequest } from './authorization';
 import { sendError } from './errorResponse';
@@ -39,7 +39,10 @@ export async function createHttpServer(
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
-  await server.register(helmet);
+  const setSecurityHeaders = helmet();
+  server.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await server.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 8192 } });
   await server.register(fastifyStatic, { root: context.media.rootDirectory, serve: false });
   acceptEmptyJsonBodies(server);

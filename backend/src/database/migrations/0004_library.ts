@@ -7,8 +7,8 @@ create table library_entries (
   current_page integer check (current_page >= 0),
   added_at timestamptz(3) not null default now(),
   updated_at timestamptz(3) not null default now(),
-  primary key (user_id, book_id)
-);
+  primary key (user_id, book_id));
+create index on library_entries (user_id, status);
 
 create table ratings (
   user_id bigint not null references users on delete cascade,

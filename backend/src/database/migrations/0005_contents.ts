@@ -28,7 +28,9 @@ create table contents (
   duration_sec integer,
   failure_message text
 ) with (fillfactor = 90);
-create index on contents (book_id, kind, created_at, id) where debate_id is null;
+-- The included columns let a book's contents be counted from the index alone.
+create index contents_by_book on contents (book_id, kind, created_at, id)
+  include (user_id, hidden_by, video_state) where debate_id is null;
 create index on contents (debate_id, id) where debate_id is not null;
 create unique index contents_idempotency on contents (user_id, kind, idempotency_key);
 create unique index contents_one_review on contents (user_id, book_id) where kind = 'review';

@@ -6,13 +6,14 @@ create table reader_follows (
   primary key (follower_id, followed_id)
 );
 create index on reader_follows (followed_id, created_at, follower_id);
+create index on reader_follows (follower_id, created_at, followed_id);
 
 create table book_follows (
   follower_id bigint not null references users on delete cascade,
   book_id bigint not null references books,
   created_at timestamptz(3) not null default now(),
-  primary key (follower_id, book_id)
-);
+  primary key (follower_id, book_id));
+create index on book_follows (follower_id, created_at, book_id);
 
 create table blocks (
   blocker_id bigint not null references users on delete cascade,
