@@ -33,7 +33,7 @@ test("the feed shows a followed reader's debate above their earlier review, and 
   await stranger.post(`/books/${book.id}/posts`, { body: 'Nadie me sigue' });
   const followerApp = await openApp(follower, `/readers/${author.id}`);
   await followerApp.press('Seguir');
-  await expect(followerApp.find('button', 'Seguidores: 1')).toBeVisible();
+  await expect(followerApp.find('button', 'Seguidor: 1')).toBeVisible();
 
   const authorApp = await openApp(author, `/books/${book.id}`);
   await authorApp.press('Escribir reseña');

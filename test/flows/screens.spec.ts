@@ -159,7 +159,7 @@ for (const variant of VARIANTS) {
     await app.audit('debate');
     await app.openLink('Perfil de Malena Sosa');
     await app.audit('profile');
-    await app.visit(/^Seguidores/, 'followers');
+    await app.visit(/^Seguidor/, 'followers');
     await app.visit(/^Leído/, 'reader-library');
     await app.page.goto('/feed');
     await app.press('Buscar lectores');

@@ -35,12 +35,12 @@ export function ProfileCard({ profile, isOwn }: { profile: ReaderProfile; isOwn:
       <Row align="stretch">
         <StatTile
           value={profile.followerCount}
-          label="Seguidores"
+          label={profile.followerCount === 1 ? 'Seguidor' : 'Seguidores'}
           onPress={() => navigation.navigate('Follows', { readerId, direction: 'followers' })}
         />
         <StatTile
           value={profile.followingCount}
-          label="Seguidos"
+          label={profile.followingCount === 1 ? 'Seguido' : 'Seguidos'}
           onPress={() => navigation.navigate('Follows', { readerId, direction: 'following' })}
         />
       </Row>
