@@ -8,6 +8,16 @@ const MAX_PREPARED_STATEMENTS = 500;
 const MAX_PREPARED_PARAMETERS = 64;
 const TEXT_ARRAY_OID = 1009;
 
+const SESSION_SETTINGS = [
+  'timezone=UTC',
+  'datestyle=ISO',
+  // Starting the JIT compiler or a parallel worker takes longer than a request's query.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default assumes spinning disks, and sorts a whole thread to read one page of it.
+  'random_page_cost=1.1',
+];
+
 /** Rewrites PostgreSQL's `2026-03-01 10:00:00.5+00` as `2026-03-01T10:00:00.500Z`. */
 function parseUtcTimestamp(text: string): string {
   const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
@@ -27,8 +37,7 @@ export function getClientConfig(connectionString: string): pg.ClientConfig {
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    // Starting the JIT compiler or a parallel worker takes longer than any request's query.
-    options: '-c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC -c datestyle=ISO',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   };
 }
 
