@@ -1,11 +1,10 @@
 // Who may see what. Every query that returns another reader's data uses these conditions.
 import { SolapaError } from '@solapa/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import type { Condition } from '../database/condition';
 import type { Database } from '../database/connection';
 import { requireFound } from '../database/rows';
 import type { Viewer } from '../http/route';
-
-type Condition = RawBuilder<boolean>;
 
 /** The readers whom `readerId` blocked, or who blocked them. */
 function selectBlockedIds(readerId: string) {

@@ -8,7 +8,8 @@ import {
   type BookQuery,
   type TagFilter,
 } from '@solapa/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import type { Condition } from '../../database/condition';
 import type { Database } from '../../database/connection';
 import { matchAll, matchAny, matchNone, quoteLexeme } from '../../database/tsquery';
 import type { Viewer } from '../../http/route';
@@ -16,8 +17,6 @@ import { toTitleKey } from '../workIdentity';
 import { toAuthorLexeme, toSeriesLexeme, toTagLexeme } from './lexemes';
 import { scanBooks } from './sortedScan';
 import { buildTolerantQuery, buildWordQueries } from './textQuery';
-
-type Condition = RawBuilder<boolean>;
 
 /** What a search's text, author, series and shelf select, before genres and tropes apply. */
 export interface SearchScope {

@@ -8,7 +8,8 @@ import {
   type TagKind,
   type TagSample,
 } from '@solapa/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import type { Condition } from '../../database/condition';
 import type { Database } from '../../database/connection';
 import { requireFound } from '../../database/rows';
 import type { Viewer } from '../../http/route';
@@ -18,7 +19,7 @@ const SAMPLE_SIZE = sql.lit(LIMITS.exactResultCount);
 
 async function sampleTags(
   db: Database,
-  condition: RawBuilder<boolean>,
+  condition: Condition,
   isSparse: boolean,
 ): Promise<TagSample> {
   // A limit that the planner can see tempts it to scan the table, which only pays for common matches.

@@ -6,7 +6,8 @@ import {
   type BookSort,
   type Page,
 } from '@solapa/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import type { Condition } from '../../database/condition';
 import type { Database } from '../../database/connection';
 import { decodeCursor, toPage } from '../../database/paging';
 import type { Viewer } from '../../http/route';
@@ -15,7 +16,7 @@ import { buildTagQuery, hasExactTitle, resolveSearchScope, type SearchScope } fr
 import { scanBooks, type Match, type SortKey } from './sortedScan';
 
 interface Tier {
-  condition: RawBuilder<boolean>;
+  condition: Condition;
   isSelective: boolean;
 }
 

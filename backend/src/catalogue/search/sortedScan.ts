@@ -1,10 +1,9 @@
 // Left to choose between the sort index and the search index, the planner scans the whole table
-// whenever it misestimates a search. These strategies each have a bounded cost instead.
+// whenever it misestimates a search. Here the strategies are tried in order, cheapest first.
 import type { BookSort } from '@solapa/contract';
 import { sql, type RawBuilder } from 'kysely';
+import type { Condition } from '../../database/condition';
 import type { Database } from '../../database/connection';
-
-type Condition = RawBuilder<boolean>;
 
 const BY_POPULARITY = sql`(-b.rating_count)`;
 
@@ -26,6 +25,9 @@ const LEADING_SEGMENTS: Partial<Record<BookSort, Condition[]>> = {
   most_rated: [OFTEN_RATED, RATED_OR_EARLY],
   best_rated: [OFTEN_RATED],
 };
+
+/** How many rows of the order to scan first. An order with no segment to fall back on scans more. */
+const FIRST_ROW_COUNTS = { withSegments: 400, withoutSegments: 1500 };
 
 export type SortKey = string | number;
 
@@ -54,11 +56,12 @@ export async function scanBooks(
     : sql`true`;
   const firstInOrder = sql`order by key, id limit ${limit}`;
   const segments = LEADING_SEGMENTS[sort] ?? [];
+  const firstRowCount = FIRST_ROW_COUNTS[segments.length > 0 ? 'withSegments' : 'withoutSegments'];
 
   const scanFirstRows = sql<Match>`
     select id, key from (
       select ${columns}, ${condition} as is_match from books b where ${isAfterCursor}
-      order by key, id limit ${sql.lit(segments.length > 0 ? 400 : 1500)}
+      order by key, id limit ${sql.lit(firstRowCount)}
     ) as scanned where is_match ${firstInOrder}`;
   // The planner disregards the outer limit for a materialized CTE, and an `is` test for an index.
   const sortMatchesIn = (segment: Condition) => sql<Match>`

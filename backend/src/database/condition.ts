@@ -1,0 +1,4 @@
+import type { RawBuilder } from 'kysely';
+
+/** A boolean SQL expression. */
+export type Condition = RawBuilder<boolean>;
